@@ -1,8 +1,12 @@
-import type {ExportFile} from '../types/exportFile';
+interface Lists {
+  shifts: readonly unknown[];
+  entries: readonly unknown[];
+  payChecks?: readonly unknown[];
+}
 
-export const recordCount = ({
-  shifts,
-  entries,
-  payChecks = [],
-}: Pick<ExportFile, 'shifts' | 'entries' | 'payChecks'>) =>
-  shifts.length + entries.length + payChecks.length;
+export const recordCount = (...sources: Lists[]) =>
+  sources.reduce(
+    (sum, {shifts, entries, payChecks = []}) =>
+      sum + shifts.length + entries.length + payChecks.length,
+    0,
+  );

@@ -13,7 +13,7 @@ export interface Settings {
   defaultDownMinutes: number;
   autoEndDown: boolean;
   lastBackupAt: Instant | null;
-  backupAtClockOut?: true;
+  backupAtClockOut?: boolean;
   currency?: string;
   paySchedule?: PaySchedule;
 }

@@ -1,0 +1,138 @@
+import isEqual from 'fast-deep-equal';
+import type {ExportFile} from '../types/exportFile';
+import type {Ledger, Records, Stamped, Versioned} from '../types/records';
+import type {Settings} from '../types/settings';
+import {indexMonth} from './days';
+import {RECORD_KINDS} from './ledger';
+import {holdsMoney} from './money';
+import {keepNewer, newestById, reconcile} from './reconcile';
+import {withoutUnset} from './revisions';
+import {visitEach, type Work} from './work';
+
+export type RestoreMode = 'replace' | 'merge';
+
+export interface RestoreEffect {
+  added: number;
+  changed: number;
+  removed: number;
+}
+
+const recordsIn = ({shifts, entries, payChecks = []}: ExportFile): Records => ({
+  shifts,
+  entries,
+  payChecks,
+  purged: [],
+});
+
+/** Deletions outlive a Replace, unless the file brings the record back. */
+function* deletionsBeyond(ledger: Ledger, file: Records): Work<Versioned[]> {
+  const gone = new Map<string, Versioned>();
+  for (const records of Object.values(ledger)) {
+    const all = RECORD_KINDS.flatMap((kind): Stamped[] => records[kind]);
+    [...records.purged, ...all.filter(record => record.deleted)].forEach(
+      ({id, updatedAt}) => keepNewer(gone, {id, updatedAt}),
+    );
+    yield all.length;
+  }
+  for (const kind of RECORD_KINDS) {
+    yield* visitEach<Stamped>(file[kind], ({id}) => gone.delete(id));
+  }
+  return [...gone.values()];
+}
+
+export function* restoredLedger(
+  ledger: Ledger,
+  file: ExportFile,
+  mode: RestoreMode,
+): Work<Ledger> {
+  const incoming = recordsIn(file);
+  return mode === 'merge'
+    ? yield* reconcile(ledger, incoming)
+    : yield* reconcile(
+        {},
+        {...incoming, purged: yield* deletionsBeyond(ledger, incoming)},
+      );
+}
+
+/** Sorts each month into days now, so that no screen has to do them all at once. */
+export function* indexed(work: Work<Ledger>): Work<Ledger> {
+  const ledger = yield* work;
+  for (const records of Object.values(ledger)) {
+    indexMonth(records);
+    yield records.entries.length;
+  }
+  return ledger;
+}
+
+function* effectOf(before: Ledger, after: Ledger): Work<RestoreEffect> {
+  const effect = {added: 0, changed: 0, removed: 0};
+  for (const kind of RECORD_KINDS) {
+    const old: Map<string, Stamped> = yield* newestById(
+      Object.values(before),
+      kind,
+    );
+    for (const records of Object.values(after)) {
+      yield* visitEach<Stamped>(records[kind], record => {
+        if (record.deleted) {
+          return;
+        }
+        const was = old.get(record.id);
+        old.delete(record.id);
+        if (!was || was.deleted) {
+          effect.added += 1;
+        } else if (!isEqual(was, record)) {
+          effect.changed += 1;
+        }
+      });
+    }
+    effect.removed += [...old.values()].filter(
+      record => !record.deleted,
+    ).length;
+  }
+  return effect;
+}
+
+/** What each way of restoring would do, found by doing it aside. */
+export function* previewRestore(
+  ledger: Ledger,
+  file: ExportFile,
+): Work<Record<RestoreMode, RestoreEffect>> {
+  return {
+    merge: yield* effectOf(
+      ledger,
+      yield* restoredLedger(ledger, file, 'merge'),
+    ),
+    replace: yield* effectOf(
+      ledger,
+      yield* restoredLedger(ledger, file, 'replace'),
+    ),
+  };
+}
+
+/** The backup's time and switch describe this phone, so no file sets them. */
+export const replacedSettings = (local: Settings, incoming: Settings) =>
+  withoutUnset({
+    ...incoming,
+    lastBackupAt: local.lastBackupAt,
+    backupAtClockOut: local.backupAtClockOut,
+  });
+
+const bringsMoney = (file: ExportFile) =>
+  file.settings.currency !== undefined && holdsMoney(recordsIn(file));
+
+/** Amounts in two currencies cannot be summed. */
+export const mixesCurrencies = (
+  ledger: Ledger,
+  local: Settings,
+  file: ExportFile,
+) =>
+  bringsMoney(file) &&
+  local.currency !== undefined &&
+  local.currency !== file.settings.currency &&
+  Object.values(ledger).some(holdsMoney);
+
+/** Local settings stay, but amounts bring their currency with them. */
+export const mergedSettings = (local: Settings, file: ExportFile) =>
+  bringsMoney(file) && local.currency !== file.settings.currency
+    ? {...local, currency: file.settings.currency}
+    : local;
