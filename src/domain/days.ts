@@ -11,6 +11,7 @@ import {monthsOf} from './ledger';
 import {remember} from './remember';
 import {byStart, meets, spanning, timed, type Span, type Timed} from './spans';
 import {dateOf} from './time';
+import type {Work} from './work';
 
 /** A shift with its entries in order, or a day's entries that have no shift. */
 export interface ShiftLog {
@@ -72,6 +73,14 @@ export const indexMonth = remember((records: Records) => {
     }));
   return {days, ...spanning(days)};
 });
+
+/** Indexes every month ahead of need, so that no screen has to do them all at once. */
+export function* indexLedger(ledger: Ledger): Work<void> {
+  for (const records of Object.values(ledger)) {
+    indexMonth(records);
+    yield records.entries.length;
+  }
+}
 
 /** Oldest first. */
 export const daysIn = (ledger: Ledger, range: DateRange) =>

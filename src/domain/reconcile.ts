@@ -36,6 +36,29 @@ export function keepNewer<T extends Versioned>(
   }
 }
 
+/** Two readings of one month as one. A list that only one of them has stays as it is. */
+export function joinVersions(
+  held: Records | undefined,
+  read: Records,
+): Records {
+  function join<T extends Versioned>(first: T[], second: T[]) {
+    if (first.length === 0 || second.length === 0) {
+      return second.length === 0 ? first : second;
+    }
+    const byId = new Map<string, T>();
+    [...first, ...second].forEach(record => keepNewer(byId, record));
+    return [...byId.values()];
+  }
+  return held
+    ? {
+        shifts: join(held.shifts, read.shifts),
+        entries: join(held.entries, read.entries),
+        payChecks: join(held.payChecks, read.payChecks),
+        purged: join(held.purged, read.purged),
+      }
+    : read;
+}
+
 export function* newestById<C extends Collection>(
   sources: readonly Records[],
   collection: C,

@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import type {ExportFile} from '../types/exportFile';
 import type {Ledger, Records, Stamped, Versioned} from '../types/records';
 import type {Settings} from '../types/settings';
-import {indexMonth} from './days';
 import {RECORD_KINDS} from './ledger';
 import {holdsMoney} from './money';
 import {keepNewer, newestById, reconcile} from './reconcile';
@@ -52,16 +51,6 @@ export function* restoredLedger(
         {},
         {...incoming, purged: yield* deletionsBeyond(ledger, incoming)},
       );
-}
-
-/** Sorts each month into days now, so that no screen has to do them all at once. */
-export function* indexed(work: Work<Ledger>): Work<Ledger> {
-  const ledger = yield* work;
-  for (const records of Object.values(ledger)) {
-    indexMonth(records);
-    yield records.entries.length;
-  }
-  return ledger;
 }
 
 function* effectOf(before: Ledger, after: Ledger): Work<RestoreEffect> {
