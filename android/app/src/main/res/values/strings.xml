@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Downbook</string>
+    <string name="app_name" translatable="false">Downbook</string>
 </resources>
