@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type {ExportFile} from '../types/exportFile';
 import type {Ledger, Records, Stamped, Versioned} from '../types/records';
 import type {Settings} from '../types/settings';
-import {RECORD_KINDS} from './ledger';
+import {noRecords, RECORD_KINDS, shiftOf} from './ledger';
 import {holdsMoney} from './money';
 import {keepNewer, newestById, reconcile} from './reconcile';
 import {withoutUnset} from './revisions';
@@ -53,6 +53,32 @@ export function* restoredLedger(
       );
 }
 
+/** A restored ledger, with what was logged while it was being made. Entries bring their shift. */
+export function* withChangesSince(
+  began: Ledger,
+  latest: Ledger,
+  restored: Ledger,
+): Work<Ledger> {
+  const beyond = <T>(old: T[], list: T[]) =>
+    list.filter(record => !old.includes(record));
+  const changes = Object.entries(latest)
+    .filter(([month, records]) => records !== began[month])
+    .map(([month, records]): Records => {
+      const old = began[month] ?? noRecords();
+      const entries = beyond(old.entries, records.entries);
+      return {
+        shifts: [
+          ...beyond(old.shifts, records.shifts),
+          ...entries.flatMap(entry => shiftOf(latest, entry) ?? []),
+        ],
+        entries,
+        payChecks: beyond(old.payChecks, records.payChecks),
+        purged: [],
+      };
+    });
+  return changes.length > 0 ? yield* reconcile(restored, ...changes) : restored;
+}
+
 function* effectOf(before: Ledger, after: Ledger): Work<RestoreEffect> {
   const effect = {added: 0, changed: 0, removed: 0};
   for (const kind of RECORD_KINDS) {
@@ -99,7 +125,10 @@ export function* previewRestore(
 }
 
 /** The backup's time and switch describe this phone, so no file sets them. */
-export const replacedSettings = (local: Settings, incoming: Settings) =>
+export const replacedSettings = (
+  local: Partial<Settings>,
+  incoming: Partial<Settings>,
+) =>
   withoutUnset({
     ...incoming,
     lastBackupAt: local.lastBackupAt,
@@ -121,7 +150,7 @@ export const mixesCurrencies = (
   Object.values(ledger).some(holdsMoney);
 
 /** Local settings stay, but amounts bring their currency with them. */
-export const mergedSettings = (local: Settings, file: ExportFile) =>
+export const mergedSettings = (local: Partial<Settings>, file: ExportFile) =>
   bringsMoney(file) && local.currency !== file.settings.currency
     ? {...local, currency: file.settings.currency}
     : local;

@@ -1,25 +1,18 @@
 import {daysAfter, localDate, monthOf} from '../domain/calendar';
 import {KEEP_DELETED, purge} from '../domain/purge';
 import {reconcile} from '../domain/reconcile';
-import {pause, runWork} from '../services/pacing';
+import {pause} from '../services/pacing';
+import {deriveLedger} from './deriving';
 import {deviceChanged} from './deviceSlice';
 import {ledgerPurged, ledgerSettled} from './events';
 import type {Thunk} from './state';
 import {statusChanged} from './statusSlice';
 
 /** Joins what was logged while a value could not be read with that value. */
-const settle =
-  (): Thunk<Promise<void>> =>
-  async (dispatch, getState, {clock}) => {
-    const {ledger} = getState();
-    const settled = await runWork(reconcile(ledger), clock);
-    // A tap may have landed between two slices.
-    if (getState().ledger === ledger) {
-      dispatch(ledgerSettled(settled));
-    } else {
-      await dispatch(settle());
-    }
-  };
+const settle = (): Thunk<Promise<unknown>> => dispatch =>
+  dispatch(
+    deriveLedger(reconcile, settled => dispatch(ledgerSettled(settled))),
+  );
 
 const read =
   (readSome: () => Promise<boolean>): Thunk<Promise<void>> =>

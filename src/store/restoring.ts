@@ -6,35 +6,50 @@ import {
   mixesCurrencies,
   replacedSettings,
   restoredLedger,
+  withChangesSince,
   type RestoreMode,
 } from '../domain/restore';
 import {indexLedger} from '../domain/days';
 import {runWork} from '../services/pacing';
 import type {Stored} from '../services/storage/values';
+import type {Ledger} from '../types/records';
+import {deriveLedger} from './deriving';
 import {everythingReplaced} from './events';
 import type {RestoreOffer} from './restoreSources';
-import {selectSettings, withDefaults} from './settingsSlice';
-import type {OnProgress, Thunk} from './state';
+import {selectSettings} from './settingsSlice';
+import {reducer, type OnProgress, type Thunk} from './state';
 
-/** All or nothing: if the write fails, memory goes back to match the disk. */
+interface Swap extends Omit<Stored, 'settings'> {
+  settings(chosen: Stored['settings']): Stored['settings'];
+}
+
+/**
+ * All or nothing: memory changes only once the disk has. What the dealer has
+ * logged since the ledger was `began` comes along.
+ */
 const swapIn =
-  (next: Stored): Thunk<Promise<void>> =>
-  async (dispatch, getState, {records}) => {
-    const {ledger, settings, device} = getState();
-    const {undoableCopy = null, exportedUpTo = null} = device;
-    dispatch(everythingReplaced(next));
-    try {
-      await records.save();
-    } catch (error) {
-      dispatch(
-        everythingReplaced({
-          ledger,
-          settings,
-          device: {undoableCopy, exportedUpTo},
-        }),
-      );
-      throw error;
-    }
+  (began: Ledger, swap: Swap): Thunk<Promise<void>> =>
+  (dispatch, getState, {records}) => {
+    const caughtUp = (latest: Ledger) =>
+      withChangesSince(began, latest, swap.ledger);
+    const replacedBy = (ledger: Ledger) =>
+      everythingReplaced({
+        ledger,
+        settings: swap.settings(getState().settings),
+        // The safety copy lacks what came along, so Undo would lose it.
+        device:
+          ledger === swap.ledger
+            ? swap.device
+            : {...swap.device, undoableCopy: null},
+      });
+    return records.saveAhead(
+      () =>
+        dispatch(
+          deriveLedger(caughtUp, next => reducer(getState(), replacedBy(next))),
+        ),
+      () =>
+        dispatch(deriveLedger(caughtUp, next => dispatch(replacedBy(next)))),
+    );
   };
 
 export const restore =
@@ -46,6 +61,9 @@ export const restore =
   (dispatch, getState, {inTurn, safetyCopies, clock}) =>
     inTurn(async () => {
       const before = getState();
+      if (before.status.phase === 'newerFormat') {
+        throw new Error('A newer version wrote this storage');
+      }
       const local = selectSettings(before);
       if (mode === 'merge' && mixesCurrencies(before.ledger, local, file)) {
         throw new FileError({
@@ -67,17 +85,16 @@ export const restore =
 
       const isAllInFile =
         from !== 'safetyCopy' && (mode === 'replace' || localCount === 0);
-      const current = selectSettings(getState());
-      const settings =
+      const settings: Swap['settings'] = chosen =>
         mode === 'merge'
-          ? mergedSettings(current, file)
-          : replacedSettings(current, file.settings);
+          ? mergedSettings(chosen, file)
+          : replacedSettings(chosen, file.settings);
       const device = {
         undoableCopy,
         ...(isAllInFile && {exportedUpTo: file.exportedAt}),
       };
       try {
-        await dispatch(swapIn({ledger, settings, device}));
+        await dispatch(swapIn(before.ledger, {ledger, settings, device}));
       } catch (error) {
         await safetyCopies.discard(undoableCopy);
         throw error;
@@ -90,17 +107,13 @@ export const undoRestore =
   (): Thunk<Promise<void>> =>
   (dispatch, getState, {inTurn, safetyCopies}) =>
     inTurn(async () => {
-      const {undoableCopy} = getState().device;
-      if (undoableCopy) {
-        const copy = await safetyCopies.read(undoableCopy);
-        const settings = replacedSettings(
-          selectSettings(getState()),
-          withDefaults(copy.settings),
-        );
+      const {ledger, device} = getState();
+      if (device.undoableCopy) {
+        const copy = await safetyCopies.read(device.undoableCopy);
         await dispatch(
-          swapIn({
+          swapIn(ledger, {
             ledger: copy.ledger,
-            settings,
+            settings: chosen => replacedSettings(chosen, copy.settings),
             device: {exportedUpTo: copy.settings.lastBackupAt ?? null},
           }),
         );

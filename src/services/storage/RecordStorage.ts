@@ -1,4 +1,5 @@
 import {COLLECTIONS} from '../../domain/ledger';
+import {joinVersions} from '../../domain/reconcile';
 import {runningIn} from '../../domain/running';
 import type {Month, Records} from '../../types/records';
 import type {Services} from '../../types/services';
@@ -34,7 +35,8 @@ export function createRecordStorage(
   {storage, clock, newId}: Services,
   memory: Memory,
 ) {
-  const launchId = newId();
+  // Keys sort by launch, so that of two choices of a setting the later one wins.
+  const launchId = `${new Date(clock.now()).toISOString()}_${newId()}`;
   const register = createKeyRegister(storage, launchId);
   const inOrder = createQueue();
   const savedMonths = new Map<Month, Records | undefined>();
@@ -54,20 +56,27 @@ export function createRecordStorage(
       ),
     );
 
-  /** False if there was nothing to hand over. */
-  function hand(values: StoredValue[]) {
+  function takeIn(values: StoredValue[]) {
     const {damaged, open, ...stored} = decode(values);
     register.hold(values.map(({key}) => key));
     damaged.forEach(value => rescued.add(value));
-    Object.entries(stored.ledger)
-      .filter(([month]) => !savedMonths.has(month))
-      .forEach(([month, records]) => savedMonths.set(month, records));
+    Object.entries(stored.ledger).forEach(([month, records]) =>
+      savedMonths.set(month, joinVersions(savedMonths.get(month), records)),
+    );
     Object.entries({settings: stored.settings, device: stored.device, open})
       .filter(([slot]) => values.some(({key}) => slotOf(key) === slot))
       .forEach(([slot, content]) =>
         savedTexts.set(slot, JSON.stringify(content)),
       );
     memory.take({...stored, isDamaged: damaged.length > 0});
+  }
+
+  /** False if there was nothing to hand over. */
+  async function hand(values: StoredValue[]) {
+    if (values.length > 0) {
+      // A write under way would forget that these values are on disk too.
+      await inOrder(() => takeIn(values));
+    }
     return values.length > 0;
   }
 
@@ -108,10 +117,10 @@ export function createRecordStorage(
     };
   }
 
-  async function write() {
+  async function write(stored: Stored) {
     const setAside = [...rescued];
     const {contents, markSaved} = changesIn(
-      memory.current(),
+      stored,
       setAside.map(({key}) => slotOf(key)),
     );
     const replaced = contents.flatMap(([slot]) => register.heldKeys(slot));
@@ -175,7 +184,7 @@ export function createRecordStorage(
     async readOlder() {
       let foundAny = false;
       for (const month of unreadMonths()) {
-        foundAny = hand(await readMonths([month])) || foundAny;
+        foundAny = (await hand(await readMonths([month]))) || foundAny;
       }
       return foundAny;
     },
@@ -189,6 +198,19 @@ export function createRecordStorage(
     },
 
     /** One atomic write of all that is unsaved, after any write under way. */
-    save: () => inOrder(write),
+    save: () => inOrder(() => write(memory.current())),
+
+    /**
+     * Writes what memory does not hold yet. Only if that succeeds does `adopt`
+     * put it there, and no other write comes in between.
+     */
+    saveAhead: (
+      prepare: () => Promise<Stored>,
+      adopt: () => Promise<unknown>,
+    ) =>
+      inOrder(async () => {
+        await write(await prepare());
+        await adopt();
+      }),
   };
 }
