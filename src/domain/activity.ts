@@ -1,5 +1,5 @@
 import type {Activity, ActivityType} from '../types/records';
-import {cleanLabel, sameLabel} from './labels';
+import {cleanLabel, cleanText, sameLabel} from './labels';
 import {MAX_LENGTH} from './limits';
 
 export const DOWN_TYPES = ['table', 'still', 'mix'] as const;
@@ -31,8 +31,8 @@ export const cleanActivity = (activity: Activity): Activity =>
     ? {
         kind: 'down',
         downType: activity.downType ?? 'table',
-        tableLabel: activity.tableLabel.trim(),
-        gameLabel: cleanLabel(activity.gameLabel) ?? null,
+        tableLabel: cleanText(activity.tableLabel, MAX_LENGTH.table),
+        gameLabel: cleanText(activity.gameLabel, MAX_LENGTH.game) || null,
         event: cleanLabel(activity.event),
       }
     : BREAK;

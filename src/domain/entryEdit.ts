@@ -11,7 +11,9 @@ import type {
 import {cleanActivity} from './activity';
 import {recordsNear} from './days';
 import {faultsBroughtBy, type Fault} from './faults';
+import {cleanText} from './labels';
 import {shiftOf, workDateOf} from './ledger';
+import {MAX_LENGTH} from './limits';
 import {newEntry, newShift, stretchShift} from './newRecords';
 import {readTimes, SHIFT_REACH, type TimeFields} from './pickedTime';
 import {discard, revise} from './revisions';
@@ -38,7 +40,7 @@ function entryRevision(
 ) {
   const fields = {
     ...readTimes(ledger, draft, 'entry', edited),
-    note: draft.note.trim(),
+    note: cleanText(draft.note, MAX_LENGTH.note),
   };
   return edited
     ? revise(edited, {...cleanActivity(draft.activity), ...fields}, moment.now)

@@ -1,3 +1,5 @@
+import {MAX_LENGTH} from './limits';
+
 /** Labels that differ only in case or outer spaces are one label. */
 export const labelKey = (label: string | null | undefined) =>
   label ? label.trim().toLowerCase() : '';
@@ -5,8 +7,12 @@ export const labelKey = (label: string | null | undefined) =>
 export const sameLabel = (a: string | undefined, b: string | undefined) =>
   labelKey(a) === labelKey(b);
 
+/** A record with longer text could be saved, but not read back. */
+export const cleanText = (text: string | null | undefined, most: number) =>
+  text?.trim().slice(0, most).trimEnd() ?? '';
+
 export const cleanLabel = (label: string | null | undefined) =>
-  label?.trim() || undefined;
+  cleanText(label, MAX_LENGTH.label) || undefined;
 
 /** Each label once, in its first spelling. */
 export function distinctLabels(labels: readonly (string | null | undefined)[]) {

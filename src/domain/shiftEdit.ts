@@ -2,8 +2,9 @@ import type {Change, Entry, Ledger, Moment, Shift} from '../types/records';
 import {isDown} from './activity';
 import {entriesOf, recordsNear} from './days';
 import {faultsBroughtBy} from './faults';
-import {cleanLabel} from './labels';
+import {cleanLabel, cleanText} from './labels';
 import {shiftOf} from './ledger';
+import {MAX_SHIFT_NOTE} from './limits';
 import {closeEntry, newShift, reviseShift} from './newRecords';
 import {readTimes, type TimeFields} from './pickedTime';
 import {discard, revise} from './revisions';
@@ -42,7 +43,7 @@ export function planShift(
   const fields = {
     clockIn: start,
     clockOut: end,
-    note: draft.note.trim(),
+    note: cleanText(draft.note, MAX_SHIFT_NOTE),
     venue: cleanLabel(draft.venue),
   };
   const revision = edited
