@@ -115,7 +115,9 @@ export function faultsBroughtBy(ledger: Ledger, change: Change, now: number) {
 
   return [...entries, ...shifts, ...bystanders].flatMap(revision => {
     const known = revision.before ? faultsOf(ledger, revision.before, now) : [];
-    const isNew = ({code, other}: Fault) =>
+    const isNew = ({code, record, other}: Fault) =>
+      // An old overlap is no excuse for a second running timer.
+      (other && !endOf(other) && !endOf(record)) ||
       !known.some(old => old.code === code && old.other?.id === other?.id);
     return [
       ...movedIntoFuture(revision, now),

@@ -50,12 +50,17 @@ interface Reading {
   offset: number | undefined;
   /** Of two readings, one later than this is meant. */
   after?: number;
+  /** Of two readings, one earlier than this is meant. */
+  before?: number;
   /** The boundary, if any, that hides in the minute beginning at this time. */
   snap?(minute: number): number | undefined;
 }
 
 /** A field that was not touched keeps its instant. */
-export function readTime(field: TimeField, {offset, after, snap}: Reading) {
+export function readTime(
+  field: TimeField,
+  {offset, after = -Infinity, before = Infinity, snap}: Reading,
+) {
   const wall = shownTime(field);
   if (wall === wallTimeOf(field.instant)) {
     return field.instant;
@@ -63,9 +68,7 @@ export function readTime(field: TimeField, {offset, after, snap}: Reading) {
   const readings =
     offset === undefined ? phoneReadings(wall) : [atOffset(wall, offset)];
   const cost = (ms: number) =>
-    after !== undefined && ms <= after
-      ? Infinity
-      : Math.abs(ms - msOf(field.instant));
+    ms <= after || ms >= before ? Infinity : Math.abs(ms - msOf(field.instant));
   const minute = readings.reduce((best, ms) =>
     cost(ms) < cost(best) ? ms : best,
   );
@@ -128,16 +131,22 @@ export function readTimes(
   kind: 'shift' | 'entry',
   edited: Shift | Entry | undefined,
 ) {
-  const read = (field: TimeField, edge: Edge, after?: number) =>
+  const read = (field: TimeField, edge: Edge, bounds: Partial<Reading>) =>
     readTime(field, {
-      after,
+      ...bounds,
       offset: edited
         ? foreignOffset(field.instant)
         : offsetOfShiftAt(ledger, shownTime(fields.start)),
       snap: minute => boundaryIn(ledger, minute, edge, {kind, id: edited?.id}),
     });
-  const start = read(fields.start, 'start');
-  return {start, end: fields.end && read(fields.end, 'end', msOf(start))};
+  function readBoth(before?: number) {
+    const start = read(fields.start, 'start', {before});
+    const end = fields.end && read(fields.end, 'end', {after: msOf(start)});
+    return {start, end};
+  }
+  const {start, end} = readBoth();
+  // 01:45 to 01:15 is in order only if it starts before the clocks go back.
+  return end && msOf(end) <= msOf(start) ? readBoth(msOf(start)) : {start, end};
 }
 
 /** The real end of a forgotten timer, or null if it cannot have ended then. */
