@@ -1,4 +1,4 @@
-import type {Instant, Ledger, Records} from '../types/records';
+import type {Instant, Ledger, Month, Records} from '../types/records';
 import type {BackupInfo} from '../types/services';
 import {localDate, monthOf} from './calendar';
 import {monthsOf} from './ledger';
@@ -11,24 +11,25 @@ export const REMINDER_DAYS = 14;
 export const newestFirst = <T extends {createdAt: Instant}>(backups: T[]) =>
   [...backups].sort((a, b) => msOf(b.createdAt) - msOf(a.createdAt));
 
-/** This installation's backups beyond the newest ten and one for each month. */
+/**
+ * This installation's backups beyond the newest ten and one for each month.
+ * Only a backup that iCloud has counts towards those.
+ */
 export function backupsToThin(backups: BackupInfo[], justMade: BackupInfo) {
-  const months = new Set<string>();
-  return newestFirst(backups.filter(backup => backup.mine)).filter(
-    (backup, rank) => {
-      const month = monthOf(localDate(msOf(backup.createdAt)));
-      const isMonthKept = months.has(month);
-      if (backup.uploaded) {
-        months.add(month);
-      }
-      return (
-        rank >= NEWEST_KEPT &&
-        isMonthKept &&
-        backup.id !== justMade.id &&
-        backup.recordCount <= justMade.recordCount
-      );
-    },
-  );
+  const uploadedIn: Month[] = [];
+  return newestFirst(backups.filter(backup => backup.mine)).filter(backup => {
+    const month = monthOf(localDate(msOf(backup.createdAt)));
+    const isSpare =
+      uploadedIn.length >= NEWEST_KEPT && uploadedIn.includes(month);
+    if (backup.uploaded) {
+      uploadedIn.push(month);
+    }
+    return (
+      isSpare &&
+      backup.id !== justMade.id &&
+      backup.recordCount <= justMade.recordCount
+    );
+  });
 }
 
 const shiftChanges = remember(({shifts}: Records) => {

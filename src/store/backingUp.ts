@@ -48,8 +48,8 @@ const recordSuccess =
   ({createdAt, recordCount}: BackupInfo): Thunk<Promise<void>> =>
   (dispatch, getState) => {
     const {pendingBackup = null, exportedUpTo} = getState().device;
-    const isLater = (time?: Instant | null) =>
-      !!time && msOf(time) > msOf(createdAt);
+    const isWhole = getState().status.unreadable.length === 0;
+    const isLatest = !exportedUpTo || msOf(exportedUpTo) <= msOf(createdAt);
     const isAnother =
       pendingBackup && msOf(pendingBackup.exportedAt) !== msOf(createdAt);
     dispatch(settingsChanged({lastBackupAt: createdAt}));
@@ -57,7 +57,7 @@ const recordSuccess =
       deviceChanged({
         pendingBackup: isAnother ? pendingBackup : null,
         lastBackupRecords: recordCount,
-        exportedUpTo: isLater(exportedUpTo) ? exportedUpTo : createdAt,
+        ...(isWhole && isLatest && {exportedUpTo: createdAt}),
       }),
     );
     return dispatch(purgeDeletedBefore(msOf(createdAt)));
