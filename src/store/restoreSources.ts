@@ -1,5 +1,10 @@
 import {exportFileOf} from '../domain/exporting';
-import {checkedFile, checkFileSize, openEnvelope} from '../domain/fileReading';
+import {
+  checkedFile,
+  checkFileSize,
+  FileError,
+  openEnvelope,
+} from '../domain/fileReading';
 import {recordCount} from '../domain/recordCount';
 import {
   previewRestore,
@@ -50,7 +55,12 @@ const textOf =
   async (_, __, {cloud}) => {
     if (source.from === 'file') {
       checkFileSize(source.file.size);
-      return source.file.read();
+      return source.file.read().catch(error => {
+        // What decoding a photo or a PDF as UTF-8 throws.
+        throw error instanceof URIError
+          ? new FileError({cause: 'notJson'})
+          : error;
+      });
     }
     if (!cloud) {
       throw new CloudError('signedOut');
