@@ -5,7 +5,7 @@ import {RUN_LIMIT, runs, workedShift} from '../../test/histories';
 import {createPaperLog} from '../../test/model/paperLog';
 import {steps} from '../../test/model/steps';
 import {launch, launchWith} from '../../test/phone';
-import {aFile, MINUTE, stamp} from '../../test/records';
+import {aFile, aShift, MINUTE, stamp} from '../../test/records';
 import {travelHome} from '../../test/zones';
 
 const records = [
@@ -47,6 +47,19 @@ test('a file is named for what it holds', async () => {
     ['downbook-entries-2026-06-01-to-2026-06-10.csv', false],
     ['downbook-shifts-all-2026-06-12.csv', true],
   ]);
+});
+
+test('a CSV export includes only the shifts at the selected venue', async () => {
+  const phone = await launchWith([
+    aShift('06-10 08:00', '06-10 12:00', {venue: 'Main Room'}),
+    aShift('06-10 14:00', '06-10 18:00', {venue: 'Annex'}),
+  ]);
+  const style = {decimalMark: '.', moneyDecimals: 2};
+  await phone.dispatch(shareCsv('shifts', {...JUNE_10, venue: 'Annex'}, style));
+
+  const [{text}] = phone.share.files;
+  expect(text).toContain('Annex');
+  expect(text).not.toContain('Main Room');
 });
 
 test('only a full export that was sent counts as a copy outside the app', async () => {

@@ -1,6 +1,8 @@
 import {localDate} from '../domain/calendar';
-import {daysIn, logsIn} from '../domain/days';
+import {logsIn} from '../domain/days';
 import {ALL_DATES, exportFileOf} from '../domain/exporting';
+import type {PayScope} from '../domain/payCheck';
+import {daysInScope} from '../domain/scope';
 import {csvOf, type CsvSheet, type CsvStyle} from '../services/csv';
 import {runWork} from '../services/pacing';
 import type {DateRange} from '../types/records';
@@ -43,19 +45,20 @@ export const shareJson =
     return isShared;
   };
 
+/** Filters by the dates and venue of `scope`. Exports all records if it is undefined. */
 export const shareCsv =
   (
     sheet: CsvSheet,
-    range: DateRange | undefined,
+    scope: PayScope | undefined,
     style: CsvStyle,
     onProgress?: OnProgress,
   ): Thunk<Promise<boolean>> =>
   async (dispatch, _, {share, clock}) => {
     const logs = await dispatch(
-      consult(ledger => logsIn(daysIn(ledger, range ?? ALL_DATES))),
+      consult(ledger => logsIn(daysInScope(ledger, scope ?? ALL_DATES))),
     );
     return share.file({
-      name: `downbook-${sheet}-${nameOf(range, clock.now())}.csv`,
+      name: `downbook-${sheet}-${nameOf(scope, clock.now())}.csv`,
       mimeType: 'text/csv',
       text: await runWork(csvOf(sheet, logs, style, clock.now()), clock, done =>
         onProgress?.(done / logs.length),
