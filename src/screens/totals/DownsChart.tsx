@@ -5,15 +5,14 @@ import Card from '../../components/Card';
 import {layout} from '../../components/layout';
 import Touchable from '../../components/Touchable';
 import {useWording} from '../../components/wording';
-import {DOWN_TYPES} from '../../domain/activity';
 import {monthOf} from '../../domain/calendar';
 import {logsIn, type Day} from '../../domain/days';
 import {lengthInDays} from '../../domain/periods';
 import {totalsOf} from '../../domain/totals';
-import {useTheme} from '../../theme/ThemeContext';
 import type {CalendarDate, DateRange} from '../../types/records';
+import StackedBar from './StackedBar';
 
-const MOST_DAILY_BARS = 31;
+const MAX_DAILY_BARS = 31;
 
 interface DownsChartProps {
   days: Day[];
@@ -23,7 +22,7 @@ interface DownsChartProps {
   onOpenMonth(date: CalendarDate): void;
 }
 
-/** The bars lie flat, so that each is a row big enough to tap. */
+/** The bars are horizontal, so that each is a touch target at least 44 pt tall. */
 const DownsChart = ({
   days,
   range,
@@ -33,8 +32,7 @@ const DownsChart = ({
 }: DownsChartProps) => {
   const {t} = useTranslation();
   const words = useWording();
-  const {colors} = useTheme();
-  const isDaily = lengthInDays(range) <= MOST_DAILY_BARS;
+  const isDaily = lengthInDays(range) <= MAX_DAILY_BARS;
 
   const groups = new Map<CalendarDate, Day[]>();
   days.forEach(day => {
@@ -46,7 +44,7 @@ const DownsChart = ({
     label: isDaily ? words.date(date) : words.shortMonth(monthOf(date)),
     totals: totalsOf(logsIn(group), now),
   }));
-  const most = Math.max(1, ...bars.map(({totals}) => totals.downs));
+  const maxCount = Math.max(1, ...bars.map(({totals}) => totals.downs));
 
   return (
     <Card>
@@ -60,17 +58,7 @@ const DownsChart = ({
             style={layout.row}
             onPress={() => (isDaily ? onOpenDay : onOpenMonth)(date)}>
             <Caption style={styles.label}>{label}</Caption>
-            <View style={styles.track}>
-              {DOWN_TYPES.map(type => (
-                <View
-                  key={type}
-                  style={{
-                    width: `${(totals.downsByType[type] / most) * 100}%`,
-                    backgroundColor: colors[type],
-                  }}
-                />
-              ))}
-            </View>
+            <StackedBar counts={totals.downsByType} maxCount={maxCount} />
             <Caption strong tone="text" style={styles.count}>
               {words.count(totals.downs)}
             </Caption>
@@ -83,7 +71,6 @@ const DownsChart = ({
 
 const styles = StyleSheet.create({
   label: {width: '29%'},
-  track: {flex: 1, flexDirection: 'row', height: 22},
   count: {minWidth: '9%', flexShrink: 0, textAlign: 'right'},
 });
 
