@@ -1,6 +1,6 @@
 import {carriedEvent, labelChips} from '../../src/domain/suggestions';
 import {timelineOf} from '../../src/domain/timeline';
-import {usualEntryTimes, usualShiftTimes} from '../../src/domain/usualTimes';
+import {usualEntryTimes, suggestShiftTimes} from '../../src/domain/usualTimes';
 import {afterTaps, exported, ledgerOf, logsOf} from '../../test/ledgers';
 import {aBreak, aDown, aShift, at, DAY, MINUTE, ms} from '../../test/records';
 import {CLOCK_IN, mix, table} from '../../test/taps';
@@ -65,10 +65,20 @@ test.each([
 });
 
 test('a missed shift opens at the usual hour, and never in the future', () => {
-  expect(usualShiftTimes(ledger, undefined, ms('12:00'))).toEqual(
+  expect(suggestShiftTimes(ledger, undefined, ms('12:00'))).toEqual(
     times('06-11 15:00', '06-11 23:00'),
   );
-  expect(usualShiftTimes(ledger, undefined, ms('17:00'))).toEqual(
+  expect(suggestShiftTimes(ledger, undefined, ms('17:00'))).toEqual(
     times('15:00', '17:00'),
+  );
+});
+
+test('a missed shift defaults to the latest date without records', () => {
+  const twoDays = ledgerOf(
+    aShift('06-10 15:00', '06-10 19:00'),
+    aShift('06-11 15:00', '06-11 19:00'),
+  );
+  expect(suggestShiftTimes(twoDays, undefined, ms('12:00'))).toEqual(
+    times('06-09 15:00', '06-09 23:00'),
   );
 });

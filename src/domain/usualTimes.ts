@@ -15,18 +15,27 @@ import {
 } from './time';
 import {timelineOf, type Gap} from './timeline';
 
-/** A missed shift most likely began when the last one did, on a day now past. */
-export function usualShiftTimes(
+/**
+ * Default times for a missed shift, at the time of day of the last clock-in.
+ * If `date` is undefined, uses the latest past date that has no records.
+ */
+export function suggestShiftTimes(
   ledger: Ledger,
   date: CalendarDate | undefined,
   now: number,
 ): Gap {
-  const last = shiftBefore(ledger, now);
-  const time = last ? wallTimeOf(last.clockIn).slice(10) : 'T12:00';
-  const startOn = (day: CalendarDate) => parseISO(day + time).getTime();
-  const day = date ?? localDate(now);
-  const isFree = startOn(day) < now && (date || !dayOn(ledger, day));
-  const start = startOn(isFree ? day : daysAfter(day, -1));
+  const lastShift = shiftBefore(ledger, now);
+  const timeOfDay = lastShift
+    ? wallTimeOf(lastShift.clockIn).slice(10)
+    : 'T12:00';
+  const getStartMs = (day: CalendarDate) => parseISO(day + timeOfDay).getTime();
+
+  const today = localDate(now);
+  let workDate = date && date < today ? date : today;
+  while (getStartMs(workDate) >= now || (!date && dayOn(ledger, workDate))) {
+    workDate = daysAfter(workDate, -1);
+  }
+  const start = getStartMs(workDate);
   return {
     start: instantAt(start),
     end: instantAt(Math.min(start + 8 * HOUR, floorTo(now, MINUTE))),
@@ -46,7 +55,7 @@ export function usualEntryTimes(
   if (!first) {
     const start = Math.min(
       date < localDate(now)
-        ? msOf(usualShiftTimes(ledger, date, now).start)
+        ? msOf(suggestShiftTimes(ledger, date, now).start)
         : now,
       thisMinute - downMs,
     );

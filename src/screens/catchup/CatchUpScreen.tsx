@@ -23,7 +23,7 @@ import {
 } from '../../domain/catchUp';
 import {planCatchUp} from '../../domain/catchUpSave';
 import {msOf, wallTimeOf} from '../../domain/time';
-import {usualShiftTimes} from '../../domain/usualTimes';
+import {suggestShiftTimes} from '../../domain/usualTimes';
 import {consult} from '../../store/editing';
 import {useAppDispatch, useAppSelector, useLedger} from '../../store/hooks';
 import {selectDownMs} from '../../store/selectors';
@@ -48,7 +48,7 @@ const CatchUpScreen = ({route, navigation}: ScreenProps<'CatchUp'>) => {
     useOpeningValue((): CatchUp =>
       shift
         ? beginCatchUp(ledger, shift, gapStart, downMs)
-        : {start: usualShiftTimes(ledger, date, now).start, slots: []},
+        : {start: suggestShiftTimes(ledger, date, now).start, slots: []},
     ),
   );
   const {draft, setDraft} = form;

@@ -12,7 +12,7 @@ import {planShift, type ShiftDraft} from '../../domain/shiftEdit';
 import {shiftBefore} from '../../domain/suggestions';
 import {msOf} from '../../domain/time';
 import {totalsOf} from '../../domain/totals';
-import {usualShiftTimes} from '../../domain/usualTimes';
+import {suggestShiftTimes} from '../../domain/usualTimes';
 import {consult} from '../../store/editing';
 import {useAppDispatch} from '../../store/hooks';
 import type {ScreenProps} from '../../types/routes';
@@ -35,7 +35,7 @@ const ShiftEditScreen = ({route, navigation}: ScreenProps<'ShiftEdit'>) => {
     useOpeningValue((ledger, now): ShiftDraft => {
       const {start, end} = shift
         ? {start: shift.clockIn, end: shift.clockOut}
-        : usualShiftTimes(ledger, date, now);
+        : suggestShiftTimes(ledger, date, now);
       return {
         start: {instant: start},
         end: end === null ? null : {instant: end},
