@@ -7,12 +7,17 @@ import Icon, {type IconName} from './Icon';
 import {layout} from './layout';
 import Touchable, {type TouchableProps} from './Touchable';
 
+/** A `live` button with a longer label uses small text, to limit its height. */
+const MAX_LARGE_LABEL_LENGTH = 18;
+/** At a larger font scale, one word can be wider than a `live` button. */
+const MAX_LIVE_FONT_SCALE = 1.5;
+
 export interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
   look?: 'filled' | 'outline' | 'plain';
   tone?: Tone;
-  /** One of a row of tall buttons, for a thumb on the move. */
+  /** A logging button: 56 pt tall, with an equal share of its row's width. */
   live?: boolean;
 }
 
@@ -26,9 +31,11 @@ const Button = ({
   ...props
 }: ButtonProps) => {
   const {colors} = useTheme();
-  const ink = look === 'filled' ? 'onFill' : tone;
+  const contentTone = look === 'filled' ? 'onFill' : tone;
   const isPlain = look === 'plain';
-  const paint = {
+  const isSmall = isPlain || (live && label.length > MAX_LARGE_LABEL_LENGTH);
+  const regularTextSize = live ? 'title' : 'body';
+  const colorStyle = {
     borderColor: colors[tone],
     backgroundColor: look === 'filled' ? colors[tone] : colors.card,
   };
@@ -37,15 +44,16 @@ const Button = ({
       {...props}
       style={[
         styles.button,
-        !isPlain && [styles.boxed, paint],
+        !isPlain && [styles.boxed, colorStyle],
         live && styles.live,
         style,
       ]}>
-      {icon && <Icon name={icon} tone={ink} size={isPlain ? 18 : 22} />}
+      {icon && <Icon name={icon} tone={contentTone} size={isSmall ? 18 : 22} />}
       <AppText
         strong
-        tone={ink}
-        size={isPlain ? 'small' : live ? 'title' : 'body'}
+        tone={contentTone}
+        size={isSmall ? 'small' : regularTextSize}
+        maxFontSizeMultiplier={live ? MAX_LIVE_FONT_SCALE : undefined}
         style={layout.centred}>
         {label}
       </AppText>
