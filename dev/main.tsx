@@ -9,6 +9,18 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
 
+// A browser scrolls an `overflow: hidden` view to reveal a focused input, which
+// displaces a sheet that is still opening. A phone does not.
+function resetClippedScroll({target}: Event) {
+  if (
+    target instanceof HTMLDivElement &&
+    getComputedStyle(target).overflowY === 'hidden'
+  ) {
+    target.scrollTop = 0;
+  }
+}
+document.addEventListener('scroll', resetClippedScroll, {capture: true});
+
 const rootAt = (id: string) => createRoot(document.getElementById(id)!);
 const phone = rootAt('phone');
 

@@ -32,6 +32,17 @@ body {
   background: #08251a;
 }
 
+/* React Navigation and react-native-web have different default font stacks. */
+#phone h1 {
+  font-family:
+    -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#phone div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}
+
 #panel {
   display: none;
   width: 280px;

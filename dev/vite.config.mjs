@@ -58,7 +58,7 @@ export default defineConfig(({mode}) => ({
     outDir: '../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: {moduleTypes},
+    rolldownOptions: {moduleTypes, checks: {pluginTimings: false}},
   },
   server: {host: '127.0.0.1'},
 }));
