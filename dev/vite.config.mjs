@@ -16,12 +16,15 @@ const extensions = [
 ];
 const moduleTypes = {'.js': 'jsx'}; // some RN libraries ship JSX in .js files
 
-// ReanimatedSwipeable throws without the worklets Babel plugin.
+// Reanimated's hooks require the worklets Babel plugin, as they do under Metro.
 const worklets = {
   name: 'worklets',
   transform: {
     filter: {
-      id: /node_modules\/(react-native-(gesture-handler|reanimated|worklets)|@gorhom\/bottom-sheet)\/.*\.js$/,
+      id: [
+        /node_modules\/(react-native-(gesture-handler|reanimated|worklets)|@gorhom\/bottom-sheet)\/.*\.js$/,
+        /src\/components\/\w+\.tsx$/,
+      ],
       code: /worklet['"]|useAnimated|useDerivedValue/,
     },
     async handler(code, filename) {
@@ -29,7 +32,7 @@ const worklets = {
         filename,
         babelrc: false,
         configFile: false,
-        parserOpts: {plugins: ['jsx']},
+        parserOpts: {plugins: ['jsx', 'typescript']},
         plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
       });
       return {code: out.code, map: null};

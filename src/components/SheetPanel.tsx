@@ -47,11 +47,10 @@ export const SheetPanel = ({
   const {colors} = useTheme();
   const {top, bottom} = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const position = useSharedValue(-1);
-  const fade = useAnimatedStyle(
-    () => ({opacity: position.value + 1}),
-    [position],
-  );
+  const snapIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: snapIndex.value + 1,
+  }));
   // The second half of a double tap must hit neither a passing button nor the backdrop.
   const hasArrived = useHasLasted(SLIDE_MS);
   const isBackdropLive = useHasLasted(DOUBLE_TAP_MS);
@@ -69,7 +68,7 @@ export const SheetPanel = ({
         onStartShouldSetResponder={() => true}
         onResponderRelease={isBackdropLive ? onDismiss : undefined}>
         <Animated.View
-          style={[layout.fill, {backgroundColor: colors.scrim}, fade]}
+          style={[layout.fill, {backgroundColor: colors.scrim}, backdropStyle]}
         />
       </View>
       <BottomSheet
@@ -77,7 +76,7 @@ export const SheetPanel = ({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={position}
+        animatedIndex={snapIndex}
         animationConfigs={SLIDE}
         backgroundComponent={null}
         handleComponent={null}
