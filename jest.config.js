@@ -1,7 +1,7 @@
 // The worked cases are written for this zone.
 process.env.TZ = process.env.TEST_ZONE ?? 'America/Los_Angeles';
 
-const project = (platform, testMatch) => ({
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
@@ -15,9 +15,12 @@ const project = (platform, testMatch) => ({
 
 module.exports = {
   projects: [
-    project('ios', ['<rootDir>/__tests__/**/*.test.js']),
-    // Only what renders can differ between the platforms.
-    project('android', ['<rootDir>/__tests__/**/*.ui.test.js']),
+    createProject('ios', [
+      '<rootDir>/__tests__/**/*.test.js',
+      '!**/*.android.test.js',
+    ]),
+    // Only UI tests depend on the platform.
+    createProject('android', ['<rootDir>/__tests__/**/*.{ui,android}.test.js']),
   ],
   testTimeout: 120000,
 };
