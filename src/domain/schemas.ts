@@ -18,60 +18,67 @@ const label = z.optional(text(MAX_LENGTH.label));
 const amount = z.optional(z.int().check(z.gte(0), z.lte(MAX_AMOUNT)));
 const stamps = {createdAt: instant, updatedAt: instant, deleted: z.boolean()};
 
-/** What a record must be, whether it comes from storage or from a file. */
+const shiftSchema = z.object({
+  id,
+  clockIn: instant,
+  clockOut: z.nullable(instant),
+  workDate: date,
+  note: text(MAX_SHIFT_NOTE),
+  venue: label,
+  tips: amount,
+  tipOut: amount,
+  ...stamps,
+});
+
+const entrySchema = z
+  .object({
+    id,
+    shiftId: z.nullable(id),
+    kind: z.enum(['down', 'break']),
+    downType: z.nullable(z.enum(['table', 'still', 'mix'])),
+    tableLabel: text(MAX_LENGTH.table),
+    gameLabel: z.nullable(text(MAX_LENGTH.game)),
+    event: label,
+    start: instant,
+    end: z.nullable(instant),
+    backfilled: z.boolean(),
+    note: text(MAX_LENGTH.note),
+    ...stamps,
+  })
+  .check(
+    z.refine(entry => entry.kind === 'break' || entry.downType !== null, {
+      path: ['downType'],
+    }),
+  );
+
+const payCheckSchema = z.object({
+  id,
+  from: date,
+  to: date,
+  venue: label,
+  hourlyRate: amount,
+  stubHourHundredths: amount,
+  lines: z
+    .array(
+      z.object({
+        event: label,
+        mixed: z.boolean(),
+        rate: amount,
+        stubDowns: amount,
+      }),
+    )
+    .check(z.maxLength(MAX_PAY_LINES)),
+  ...stamps,
+});
+
+/** Validates records from both storage and export files. */
 export const recordSchemas: {
   [C in keyof Records]: z.ZodMiniType<Records[C][number]>;
 } = {
-  shifts: z.object({
-    id,
-    clockIn: instant,
-    clockOut: z.nullable(instant),
-    workDate: date,
-    note: text(MAX_SHIFT_NOTE),
-    venue: label,
-    tips: amount,
-    tipOut: amount,
-    ...stamps,
-  }),
-  entries: z
-    .object({
-      id,
-      shiftId: z.nullable(id),
-      kind: z.enum(['down', 'break']),
-      downType: z.nullable(z.enum(['table', 'still', 'mix'])),
-      tableLabel: text(MAX_LENGTH.table),
-      gameLabel: z.nullable(text(MAX_LENGTH.game)),
-      event: label,
-      start: instant,
-      end: z.nullable(instant),
-      backfilled: z.boolean(),
-      note: text(MAX_LENGTH.note),
-      ...stamps,
-    })
-    .check(
-      z.refine(entry => entry.kind === 'break' || entry.downType !== null, {
-        path: ['downType'],
-      }),
-    ),
-  payChecks: z.object({
-    id,
-    from: date,
-    to: date,
-    venue: label,
-    hourlyRate: amount,
-    stubHourHundredths: amount,
-    lines: z
-      .array(
-        z.object({
-          event: label,
-          mixed: z.boolean(),
-          rate: amount,
-          stubDowns: amount,
-        }),
-      )
-      .check(z.maxLength(MAX_PAY_LINES)),
-    ...stamps,
-  }),
+  shifts: shiftSchema,
+  // Most records are entries, and a compiled schema is 8 times faster without a JIT.
+  entries: z.compile(entrySchema),
+  payChecks: payCheckSchema,
   purged: z.object({id, updatedAt: instant}),
 };
 
