@@ -66,6 +66,10 @@ module.exports = [
     },
   },
   {
+    files: ['test/**', 'bench/**'],
+    languageOptions: {globals: {jest: 'readonly', performance: 'readonly'}},
+  },
+  {
     files: ['src/**', 'App.tsx'],
     ignores: ['**/*.json'],
     rules: {'no-console': 'error'},

@@ -9,7 +9,8 @@ export const SHIFTS_A_YEAR = 250;
 const ENTRIES_A_SHIFT = 20;
 const VENUES = ['Main Room', 'Convention Hall'];
 const GAMES = ['HORSE', 'PLO', '8-Game'];
-const NOTES = ['Late push', 'Final table', 'Floor called for a misdeal'];
+// One note is not ASCII, because that makes encoding an export slower.
+const NOTES = ['Late push', 'Final table', 'Floor’s ruling on a misdeal'];
 
 /** A Lehmer generator: whole numbers below a bound, the same for the same seed. */
 function createDice(seed: number) {

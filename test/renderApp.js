@@ -1,4 +1,3 @@
-/* global jest */
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {
