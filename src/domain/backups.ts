@@ -6,7 +6,7 @@ import {remember} from './remember';
 import {msOf} from './time';
 
 const NEWEST_KEPT = 10;
-export const REMINDER_DAYS = 14;
+const REMINDER_DAYS = 14;
 
 export const newestFirst = <T extends {createdAt: Instant}>(backups: T[]) =>
   [...backups].sort((a, b) => msOf(b.createdAt) - msOf(a.createdAt));

@@ -1,8 +1,7 @@
 import type {Records} from '../types/records';
 import {MAX_AMOUNT} from './limits';
 
-export type AmountProblem =
-  'notAmount' | 'ambiguous' | 'tooPrecise' | 'tooLarge';
+type AmountProblem = 'notAmount' | 'ambiguous' | 'tooPrecise' | 'tooLarge';
 
 /** An empty field has neither a value nor a problem. */
 export interface TypedAmount {

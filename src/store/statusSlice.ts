@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Unreadable} from '../services/storage/RecordStorage';
 import {valuesRead} from './events';
 
-export type BackupOutcome = 'done' | 'queued' | 'full' | 'refused';
+type BackupOutcome = 'done' | 'queued' | 'full' | 'refused';
 
 /** How reading, saving and backing up are going. Not stored. */
 interface Status {

@@ -27,7 +27,7 @@ const standard = {
   break: '#a85000',
 };
 
-export type Palette = typeof standard;
+type Palette = typeof standard;
 export type Tone = keyof Palette;
 
 const tournament: Palette = {

@@ -33,7 +33,7 @@ export interface BackupStore {
   remove(id: string): Promise<void>;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: 'application/json' | 'text/csv';
   text: string;

@@ -18,7 +18,7 @@ export interface Settings {
   paySchedule?: PaySchedule;
 }
 
-export interface PendingBackup {
+interface PendingBackup {
   exportedAt: Instant;
   /** The records have changed since `exportedAt`. */
   outdated: boolean;

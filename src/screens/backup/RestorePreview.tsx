@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Caption} from '../../components/AppText';
 import Button from '../../components/Button';
+import CancelButton from '../../components/CancelButton';
 import Dialog from '../../components/Dialog';
 import {layout} from '../../components/layout';
 import {dotted, useWording} from '../../components/wording';
@@ -55,12 +56,7 @@ const RestorePreview = ({
         </View>
       ))}
       <Caption>{t('restore.safetyLine')}</Caption>
-      <Button
-        look="outline"
-        tone="muted"
-        label={t('common.cancel')}
-        onPress={() => onClose()}
-      />
+      <CancelButton onPress={() => onClose()} />
     </Dialog>
   );
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import ActivityFields from '../../components/ActivityFields';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DeleteButton from '../../components/DeleteButton';
 import {useAsk} from '../../components/dialogs';
 import Page from '../../components/Page';
 import TextField from '../../components/TextField';
@@ -113,10 +114,7 @@ const EntryEditScreen = ({route, navigation}: ScreenProps<'EntryEdit'>) => {
         />
       </Card>
       {entry && (
-        <Button
-          look="plain"
-          tone="danger"
-          icon="delete-outline"
+        <DeleteButton
           label={t('entry.delete')}
           onPress={form.remove(() => deletion.ofEntry(entry))}
         />

@@ -2,6 +2,7 @@ import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DeleteButton from '../../components/DeleteButton';
 import EventField from '../../components/EventField';
 import LabelField from '../../components/LabelField';
 import Page from '../../components/Page';
@@ -105,10 +106,7 @@ const ShiftEditScreen = ({route, navigation}: ScreenProps<'ShiftEdit'>) => {
         />
       </Card>
       {shift && (
-        <Button
-          look="plain"
-          tone="danger"
-          icon="delete-outline"
+        <DeleteButton
           label={t('shift.delete')}
           onPress={form.remove(() => deletion.ofShift(shift))}
         />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
+import CancelButton from '../../components/CancelButton';
 import Dialog from '../../components/Dialog';
 import TimeInput from '../../components/TimeInput';
 import {useWording} from '../../components/wording';
@@ -53,12 +54,7 @@ const RealEndDialog = ({
           onPress={() => onClose(latest)}
         />
       )}
-      <Button
-        look="outline"
-        tone="muted"
-        label={t('common.cancel')}
-        onPress={() => onClose()}
-      />
+      <CancelButton onPress={() => onClose()} />
     </Dialog>
   );
 };

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import AppText, {Caption} from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DeleteButton from '../../components/DeleteButton';
 import {layout} from '../../components/layout';
 import Numeral from '../../components/Numeral';
 import Page from '../../components/Page';
@@ -135,10 +136,7 @@ const PayCheckScreen = ({
       ))}
       <Caption>{t('pay.notes')}</Caption>
       {saved && (
-        <Button
-          look="plain"
-          tone="danger"
-          icon="delete-outline"
+        <DeleteButton
           label={t('pay.delete')}
           onPress={form.remove(() => deletion.ofPayCheck(saved))}
         />

@@ -34,9 +34,7 @@ export function placeOf(slot: string) {
   return collection && month ? {collection, month} : undefined;
 }
 
-export const isPreference = (
-  slot: string,
-): slot is keyof typeof preferenceSchemas =>
+const isPreference = (slot: string): slot is keyof typeof preferenceSchemas =>
   slot === 'settings' || slot === 'device' || slot === 'open';
 
 function textsOf(content: object): string[] {
