@@ -8,7 +8,8 @@ const previewPort = Number(process.env.PREVIEW_PORT ?? 4318);
 const devPort = previewPort + 1;
 
 const createServerConfig = (script, port) => ({
-  command: `npm run ${script} -- --port ${port} --strictPort`,
+  // Without --bypass-lock, Vite exits if `npm run dev` is already running on any port.
+  command: `npm run ${script} -- --port ${port} --strictPort --bypass-lock`,
   cwd: __dirname,
   port,
   timeout: 300_000,
