@@ -1,4 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, type GestureResponderEvent} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type {Tone} from '../theme/palettes';
 import {useTheme} from '../theme/ThemeContext';
 import {radii, space, touch} from '../theme/tokens';
@@ -21,7 +23,7 @@ export interface ButtonProps extends TouchableProps {
   live?: boolean;
 }
 
-const Button = ({
+const ButtonView = ({
   label,
   icon,
   look = 'filled',
@@ -59,6 +61,16 @@ const Button = ({
       </AppText>
     </Touchable>
   );
+};
+
+const MemoizedButtonView = memo(ButtonView);
+
+/** Stabilises `onPress`, so that a new handler alone does not re-render the button. */
+const Button = ({onPress, ...props}: ButtonProps) => {
+  const handlePress = useLatestCallback((event: GestureResponderEvent) =>
+    onPress?.(event),
+  );
+  return <MemoizedButtonView {...props} onPress={handlePress} />;
 };
 
 export const IconButton = ({

@@ -179,7 +179,7 @@ export const en = {
     gap: 'Gap of {{length}}',
     noShift: 'In no shift',
     otherZone: 'Times as worked, at UTC{{offset}}',
-    strip: 'The shift in order: {{entries}}',
+    strip: 'Downs in this shift: {{counts}}',
   },
   entry: {
     backfill: 'Backfill',

@@ -183,7 +183,7 @@ export const es = {
     gap: 'Hueco de {{length}}',
     noShift: 'Fuera de turno',
     otherZone: 'Horas del lugar de trabajo, UTC{{offset}}',
-    strip: 'El turno, en orden: {{entries}}',
+    strip: 'Downs de este turno: {{counts}}',
   },
   entry: {
     backfill: 'Añadir',
