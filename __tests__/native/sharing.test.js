@@ -92,3 +92,12 @@ test('a failed write rejects, and opens no sheet', async () => {
   await expect(sharing.file(csv)).rejects.toThrow('ENOSPC');
   expect(sheet.shared).toEqual([]);
 });
+
+test('a text over 50,000 characters is shared as a file', async () => {
+  const {sharing, sheet, sharedBytes} = setUp();
+  const text = 'x'.repeat(50_001);
+  await sharing.text({title: 'Downbook record', text});
+
+  expect(sheet.shared).toEqual([{url: expect.any(String), type: 'text/plain'}]);
+  expect(sharedBytes(0).toString()).toBe(text);
+});

@@ -35,7 +35,7 @@ export interface BackupStore {
 
 interface SharedFile {
   name: string;
-  mimeType: 'application/json' | 'text/csv';
+  mimeType: 'application/json' | 'text/csv' | 'text/plain';
   text: string;
 }
 

@@ -6,6 +6,8 @@ import {toBase64} from './base64';
 
 /** On Android the chosen app reads the file after the share has resolved. */
 const KEEP_SHARED_FILES_MS = 60 * 60 * 1000;
+/** Longer text is shared as a file, because Android limits a transaction to 1 MB. */
+const MAX_MESSAGE_LENGTH = 50_000;
 
 export function createSharing(
   sheet: Pick<typeof Share, 'open'>,
@@ -30,19 +32,26 @@ export function createSharing(
     await Promise.allSettled(old.map(time => fs.unlink(`${outbox}/${time}`)));
   }
 
-  return {
-    async file({name, mimeType, text}) {
-      const now = clock.now();
-      const folder = `${outbox}/${now}`;
-      await fs.mkdir(folder);
-      await clearOldShares(now);
-      await fs.writeFile(`${folder}/${name}`, toBase64(text), 'base64');
-      return open({
-        url: `file://${encodeURI(folder)}/${encodeURIComponent(name)}`,
-        type: mimeType,
-      });
-    },
-
-    text: ({title, text}) => open({title, subject: title, message: text}),
+  const shareFile: Sharing['file'] = async ({name, mimeType, text}) => {
+    const now = clock.now();
+    const directory = `${outbox}/${now}`;
+    await fs.mkdir(directory);
+    await clearOldShares(now);
+    await fs.writeFile(`${directory}/${name}`, toBase64(text), 'base64');
+    return open({
+      url: `file://${encodeURI(directory)}/${encodeURIComponent(name)}`,
+      type: mimeType,
+    });
   };
+
+  const shareText: Sharing['text'] = ({title, text}) =>
+    text.length > MAX_MESSAGE_LENGTH
+      ? shareFile({
+          name: 'downbook-statement.txt',
+          mimeType: 'text/plain',
+          text,
+        })
+      : open({title, subject: title, message: text});
+
+  return {file: shareFile, text: shareText};
 }
