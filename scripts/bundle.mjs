@@ -10,6 +10,11 @@ const HERMESC = path.join(
   ],
   'hermesc',
 );
+// The Linux build of hermesc is x86-64 only.
+const HERMESC_COMMAND =
+  process.platform === 'linux' && process.arch !== 'x64'
+    ? ['qemu-x86_64', HERMESC]
+    : [HERMESC];
 const NEVER_SHIPPED = ['dev', 'test', '__tests__', 'e2e', 'bench'];
 
 const run = (command, ...args) =>
@@ -41,7 +46,7 @@ for (const platform of ['ios', 'android']) {
   );
   checkSources(`${bundle}.map`);
   run(
-    HERMESC,
+    ...HERMESC_COMMAND,
     ['-emit-binary', '-O', '-w', '-output-source-map'],
     ['-out', bytecode, bundle],
   );
