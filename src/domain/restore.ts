@@ -23,20 +23,24 @@ const recordsIn = ({shifts, entries, payChecks = []}: ExportFile): Records => ({
   purged: [],
 });
 
-/** Deletions outlive a Replace, unless the file brings the record back. */
-function* deletionsBeyond(ledger: Ledger, file: Records): Work<Versioned[]> {
-  const gone = new Map<string, Versioned>();
-  for (const records of Object.values(ledger)) {
-    const all = RECORD_KINDS.flatMap((kind): Stamped[] => records[kind]);
-    [...records.purged, ...all.filter(record => record.deleted)].forEach(
-      ({id, updatedAt}) => keepNewer(gone, {id, updatedAt}),
-    );
-    yield all.length;
-  }
+/** The deletions that persist through a Replace: ids that exist in neither `ledger` nor `file`. */
+function* collectTombstones(ledger: Ledger, file: Records): Work<Versioned[]> {
+  const months = Object.values(ledger);
+  const tombstones = yield* newestById(months, 'purged');
   for (const kind of RECORD_KINDS) {
-    yield* visitEach<Stamped>(file[kind], ({id}) => gone.delete(id));
+    for (const records of months) {
+      yield* visitEach<Stamped>(records[kind], ({id, updatedAt, deleted}) => {
+        if (deleted) {
+          keepNewer(tombstones, {id, updatedAt});
+        } else {
+          // Undo and Merge can undelete a record that was already purged.
+          tombstones.delete(id);
+        }
+      });
+    }
+    yield* visitEach<Stamped>(file[kind], ({id}) => tombstones.delete(id));
   }
-  return [...gone.values()];
+  return [...tombstones.values()];
 }
 
 export function* restoredLedger(
@@ -49,7 +53,7 @@ export function* restoredLedger(
     ? yield* reconcile(ledger, incoming)
     : yield* reconcile(
         {},
-        {...incoming, purged: yield* deletionsBeyond(ledger, incoming)},
+        {...incoming, purged: yield* collectTombstones(ledger, incoming)},
       );
 }
 
