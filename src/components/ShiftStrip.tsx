@@ -29,7 +29,7 @@ const ShiftStrip = ({log, now}: {log: ShiftLog; now: number}) => {
       role="img"
       aria-label={t('day.strip', {counts: words.typesOf(totalsOf([log], now))})}
       style={[styles.strip, {backgroundColor: colors.line}]}>
-      {/* Only this view depends on `totalMs`, so a new entry re-renders no other segment. */}
+      {/* This view applies the scale, so segments need no new size when `totalMs` grows. */}
       <View style={[layout.fill, {width: `${(HOUR / totalMs) * 100}%`}]}>
         {log.entries.map(entry => {
           const durationMs = lengthOf(entry, now);

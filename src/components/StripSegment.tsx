@@ -1,10 +1,9 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {HOUR} from '../domain/time';
-import {activityIcons} from '../theme/activityIcons';
 import {useTheme} from '../theme/ThemeContext';
 import type {ActivityType} from '../types/records';
-import Icon from './Icon';
+import ActivityBlock from './ActivityBlock';
 
 interface StripSegmentProps {
   type: ActivityType;
@@ -22,18 +21,18 @@ const StripSegment = ({
 }: StripSegmentProps) => {
   const {colors} = useTheme();
   return (
-    <View
+    <ActivityBlock
+      type={type}
+      showsIcon={showsIcon}
       style={[
         styles.segment,
         {
           left: `${(offsetMs / HOUR) * 100}%`,
           width: `${(durationMs / HOUR) * 100}%`,
-          backgroundColor: colors[type],
           borderColor: colors.card,
         },
-      ]}>
-      {showsIcon && <Icon name={activityIcons[type]} tone="onFill" size={11} />}
-    </View>
+      ]}
+    />
   );
 };
 
@@ -41,9 +40,6 @@ const styles = StyleSheet.create({
   segment: {
     position: 'absolute',
     height: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
     borderRightWidth: 1,
   },
 });

@@ -1,8 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import Icon from '../../components/Icon';
+import ActivityBlock from '../../components/ActivityBlock';
 import {DOWN_TYPES} from '../../domain/activity';
-import {activityIcons} from '../../theme/activityIcons';
-import {useTheme} from '../../theme/ThemeContext';
 import type {DownType} from '../../types/records';
 
 /** A narrower segment has no space for its icon. */
@@ -15,32 +13,24 @@ interface StackedBarProps {
 }
 
 /** One segment per down type. The icons identify the types without colour. */
-const StackedBar = ({counts, maxCount}: StackedBarProps) => {
-  const {colors} = useTheme();
-  return (
-    <View style={styles.bar}>
-      {DOWN_TYPES.map(type => {
-        const percent = (counts[type] / maxCount) * 100;
-        return (
-          <View
-            key={type}
-            style={[
-              styles.segment,
-              {width: `${percent}%`, backgroundColor: colors[type]},
-            ]}>
-            {percent >= MIN_ICON_PERCENT && (
-              <Icon name={activityIcons[type]} tone="onFill" size={11} />
-            )}
-          </View>
-        );
-      })}
-    </View>
-  );
-};
+const StackedBar = ({counts, maxCount}: StackedBarProps) => (
+  <View style={styles.bar}>
+    {DOWN_TYPES.map(type => {
+      const percent = (counts[type] / maxCount) * 100;
+      return (
+        <ActivityBlock
+          key={type}
+          type={type}
+          showsIcon={percent >= MIN_ICON_PERCENT}
+          style={{width: `${percent}%`}}
+        />
+      );
+    })}
+  </View>
+);
 
 const styles = StyleSheet.create({
   bar: {flex: 1, flexDirection: 'row', height: 22},
-  segment: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
 });
 
 export default StackedBar;
